@@ -1,0 +1,58 @@
+import { cpSync, existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, run, TO_STDERR, whenChanged } from './steps.mjs';
+
+/** Bundles the `lineup` command. The server is a chunk of its own, which only `serve` loads. */
+export function buildCommand() {
+  const inputs = [
+    'package-lock.json',
+    'scripts/build.mjs',
+    'core/src',
+    'cli/src',
+    'server/src',
+    'server/migrations',
+  ];
+  return whenChanged({ name: 'command', inputs, stamp: 'dist/command/.built' }, async () => {
+    const { build } = await import('esbuild');
+    const outdir = join(ROOT, 'dist/command');
+    rmSync(outdir, { recursive: true, force: true });
+    await build({
+      entryPoints: { lineup: join(ROOT, 'cli/src/main.ts') },
+      outdir,
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      // PGlite reads its WebAssembly from its own folder, so it stays a dependency of the package.
+      external: ['@electric-sql/pglite', 'pg-native'],
+      banner: {
+        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      },
+      logLevel: 'error',
+    });
+    const migrations = join(ROOT, 'server/migrations');
+    if (existsSync(migrations)) cpSync(migrations, join(ROOT, 'dist/migrations'), { recursive: true });
+  });
+}
+
+export function expo(args, options = {}) {
+  run(process.execPath, [join(ROOT, 'node_modules/expo/bin/cli'), ...args], {
+    cwd: join(ROOT, 'app'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: TO_STDERR,
+    ...options,
+  });
+}
+
+export function buildWeb() {
+  const config = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'];
+  const app = ['src', 'assets', 'public', ...config].map((path) => `app/${path}`);
+  const inputs = ['package-lock.json', 'scripts/build.mjs', 'core/src', ...app];
+  return whenChanged({ name: 'web', inputs, stamp: 'dist/.web-built' }, () => {
+    console.error('Building the web app…');
+    expo(['export', '--platform', 'web', '--output-dir', 'dist']);
+    rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
+    cpSync(join(ROOT, 'app/dist'), join(ROOT, 'dist/web'), { recursive: true });
+  });
+}
