@@ -3,8 +3,9 @@ export default {
   projects: [
     {
       displayName: 'node',
-      roots: ['core', 'server', 'cli', 'bench'].map((folder) => `<rootDir>/${folder}`),
+      roots: ['core', 'server', 'cli', 'bench', 'app/src'].map((folder) => `<rootDir>/${folder}`),
       testMatch: ['**/*.test.ts'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
       extensionsToTreatAsEsm: ['.ts'],
       transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
       setupFiles: ['<rootDir>/scripts/seed-property-tests.mjs'],

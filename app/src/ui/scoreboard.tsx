@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { FieldArt } from './field-art';
+import { Text } from './text';
+import { Palette } from './theme';
+
+/** The green panel at the top of a screen. Anything inside it takes the scoreboard's colours. */
+export function Scoreboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Palette name="scoreboard">
+      <View className="gap-3 overflow-hidden rounded-lg bg-ground p-4">
+        <View className="absolute -right-6 top-2 opacity-70">
+          <FieldArt size={170} faint />
+        </View>
+        {children}
+      </View>
+    </Palette>
+  );
+}
+
+interface ReadingProps {
+  label: string;
+  value: string;
+  /** The one figure that the screen is about. */
+  main?: boolean;
+  testID?: string;
+}
+
+/** A figure over its label. */
+export function Reading({ label, value, main, testID }: ReadingProps): ReactElement {
+  return (
+    <View accessible className="shrink">
+      <Text variant={main ? 'score' : 'title'} tone={main ? 'primary' : 'ink'} testID={testID}>
+        {value}
+      </Text>
+      <Text variant="overline" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function Readings({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-x-6 gap-y-2">{children}</View>;
+}

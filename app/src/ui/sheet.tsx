@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { useRoom } from './room';
+import { Text } from './text';
+import { Palette } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short task over the current screen, within reach of the thumb. It is open while it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { wide } = useRoom();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Palette className="flex-1">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            className={`flex-1 bg-scrim ${wide ? 'justify-center' : 'justify-end'}`}
+            style={{ paddingTop: top + 24 }}
+          >
+            <View
+              className={`z-10 w-full max-w-form shrink self-center border-rule bg-ground ${wide ? 'rounded-lg border' : 'rounded-t-lg border-t'}`}
+            >
+              <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+                <Text variant="title" heading={2} numberOfLines={3} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton label="Close" icon={X} onPress={onClose} />
+              </View>
+              <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
+                <View className="gap-3 px-4" style={{ paddingBottom: 16 + bottom }}>
+                  {children}
+                </View>
+              </ScrollView>
+            </View>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          </View>
+        </KeyboardAvoidingView>
+      </Palette>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  /** Names the thing that cannot be undone: "Delete team". */
+  action: string;
+  cancel?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function Confirm({
+  title,
+  message,
+  action,
+  cancel = 'Cancel',
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text className="pb-2">{message}</Text>
+      <Button kind="danger" label={action} onPress={onConfirm} />
+      <Button label={cancel} onPress={onClose} />
+    </Sheet>
+  );
+}
