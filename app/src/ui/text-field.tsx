@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type Ref } from 'react';
+import { useId, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -8,7 +8,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
   hint?: string;
   error?: string;
   className?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({ label, hint, error, className = '', ...props }: TextFieldProps): ReactElement {
