@@ -42,6 +42,7 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures take `({}, use)`, which is neither a slip nor React's hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   importRules.map((rule) => ({ ...rule, ignores: [...TESTS, ...(rule.ignores ?? [])] })),
 );

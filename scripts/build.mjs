@@ -49,10 +49,31 @@ export function buildWeb() {
   const config = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'];
   const app = ['src', 'assets', 'public', ...config].map((path) => `app/${path}`);
   const inputs = ['package-lock.json', 'scripts/build.mjs', 'core/src', ...app];
-  return whenChanged({ name: 'web', inputs, stamp: 'dist/.web-built' }, () => {
+  return whenChanged({ name: 'web', inputs, stamp: 'dist/web/.built' }, async () => {
     console.error('Building the web app…');
-    expo(['export', '--platform', 'web', '--output-dir', 'dist']);
-    rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
-    cpSync(join(ROOT, 'app/dist'), join(ROOT, 'dist/web'), { recursive: true });
+    expo(['export', '--platform', 'web', '--output-dir', 'dist'], { stdio: ['ignore', 'ignore', 2] });
+    const web = join(ROOT, 'dist/web');
+    rmSync(web, { recursive: true, force: true });
+    cpSync(join(ROOT, 'app/dist'), web, { recursive: true });
+    await writeServiceWorker(web);
   });
+}
+
+async function writeServiceWorker(web) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: web,
+    globPatterns: ['**/*'],
+    // The default leaves out node_modules, which is in the path of the fonts.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api\/|\.well-known\/|privacy|terms)/],
+    swDest: join(web, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+  if (warnings.length > 0) throw new Error(`The app would not start offline: ${warnings.join(' ')}`);
 }

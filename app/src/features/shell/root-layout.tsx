@@ -2,7 +2,6 @@ import '@/ui/global.css';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Palette } from '@/ui/theme';
 import { useFontsSettled } from './fonts';
 
@@ -10,10 +9,8 @@ export function RootLayout(): ReactElement | null {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   if (!useFontsSettled()) return null;
   return (
-    <GestureHandlerRootView>
-      <Palette name={scheme} className="flex-1">
-        <Stack screenOptions={{ headerShown: false }} />
-      </Palette>
-    </GestureHandlerRootView>
+    <Palette name={scheme} className="flex-1">
+      <Stack screenOptions={{ headerShown: false }} />
+    </Palette>
   );
 }

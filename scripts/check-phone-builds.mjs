@@ -1,0 +1,46 @@
+// Bundles the app for iOS and Android and generates both native projects. None of it needs a platform SDK.
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expo } from './build.mjs';
+import { ROOT } from './steps.mjs';
+
+const inApp = (path) => join(ROOT, 'app', path);
+const read = (path) => readFileSync(inApp(path), 'utf8');
+const QUIET = { stdio: ['ignore', 'ignore', 2] };
+
+assert(
+  !existsSync(inApp('ios')) && !existsSync(inApp('android')),
+  'Move app/ios and app/android away first.',
+);
+process.env.EXPO_PUBLIC_API_URL = 'https://lineup.example';
+
+// React Native ships no Hermes compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+expo(
+  ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', '.cache/phones', ...bytecode],
+  QUIET,
+);
+
+// Prebuild also rewrites the scripts in package.json.
+const manifest = read('package.json');
+process.on('exit', () => {
+  for (const path of ['ios', 'android']) rmSync(inApp(path), { recursive: true, force: true });
+  writeFileSync(inApp('package.json'), manifest);
+});
+expo(['prebuild', '--no-install'], QUIET);
+
+const target = `ios/${readdirSync(inApp('ios'))
+  .find((name) => name.endsWith('.xcodeproj'))
+  .replace('.xcodeproj', '')}`;
+const entitlements = readdirSync(inApp(target)).find((name) => name.endsWith('.entitlements'));
+assert.match(read(`${target}/${entitlements}`), /webcredentials:lineup\.example/);
+assert.match(read(`${target}/PrivacyInfo.xcprivacy`), /NSPrivacyCollectedDataTypeEmailAddress/);
+assert.doesNotMatch(read(`${target}/Info.plist`), /UsageDescription/, 'The app asks iOS for no permission.');
+
+const asked = [...read('android/app/src/main/AndroidManifest.xml').matchAll(/<uses-permission [^>]*>/g)]
+  .filter(([tag]) => !tag.includes('tools:node="remove"'))
+  .map(([tag]) => /android:name="([^"]+)"/.exec(tag)[1]);
+assert.deepEqual(asked.sort(), ['android.permission.INTERNET', 'android.permission.VIBRATE']);
+
+console.log('The iOS and Android bundles and native projects build.');
