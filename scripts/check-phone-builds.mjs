@@ -13,7 +13,6 @@ assert(
   !existsSync(inApp('ios')) && !existsSync(inApp('android')),
   'Move app/ios and app/android away first.',
 );
-process.env.EXPO_PUBLIC_API_URL = 'https://lineup.example';
 
 // React Native ships no Hermes compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -28,6 +27,7 @@ process.on('exit', () => {
   for (const path of ['ios', 'android']) rmSync(inApp(path), { recursive: true, force: true });
   writeFileSync(inApp('package.json'), manifest);
 });
+process.env.EXPO_PUBLIC_API_URL = 'https://lineup.example';
 expo(['prebuild', '--no-install'], QUIET);
 
 const target = `ios/${readdirSync(inApp('ios'))
