@@ -1,17 +1,17 @@
 import type { Moves } from './moves';
 import type { GameRules, Order } from './problem';
-import { createRing, seat, type Slot } from './ring';
+import { createRing, FRACTION, seat, type Slot } from './ring';
 import { uncappedPlateAppearances } from './slot-weights';
 
 /** An inning that one slot leads off, linked to the one that the next slot leads off. */
 class Inning {
   next: Inning = this;
-  runs = 0.5;
+  runs = FRACTION;
   /** `ends[k]` is the chance that the inning ends with its k-th batter. */
   readonly ends: number[];
   /** The runs in the innings after this one, and in those and this one, if this slot leads them off. */
-  later = 0.5;
-  total = 0.5;
+  later = FRACTION;
+  total = FRACTION;
 
   constructor(
     readonly leadoff: Slot,

@@ -31,7 +31,7 @@ export interface Problem {
 
 export type Refusal =
   | { readonly code: 'nobodyMakesOuts' }
-  /** A smallest set of constraints that cannot all hold, as indexes into the problem's list. */
+  /** Constraints that cannot all hold, though they could without any one of them, as indexes into the problem's list. */
   | { readonly code: 'clash'; readonly constraints: readonly number[] };
 
 export type SearchPlan =

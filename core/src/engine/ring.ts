@@ -1,6 +1,9 @@
 import type { Moves } from './moves';
 import type { Order } from './problem';
 
+/** A first value for scratch fields. V8 would lay a 0 out as an integer, and redo its work at the first fraction. */
+export const FRACTION = 0.5;
+
 /**
  * One slot of a batting order, linked to the next and round the turn. Slots are scratch space that
  * is filled again for each order: Hermes reads a named field much faster than an array's element.
@@ -9,19 +12,19 @@ export class Slot {
   batter!: Moves;
   next: Slot = this;
   /** The chance that this slot's batter reaches and scores, if he bats with 0, 1 or 2 outs. */
-  scores0 = 0.5;
-  scores1 = 0.5;
-  scores2 = 0.5;
+  scores0 = FRACTION;
+  scores1 = FRACTION;
+  scores2 = FRACTION;
   /** The chance that he is on base once so many more outs are made and so many more batters reach. */
-  outs0Behind0 = 0.5;
-  outs0Behind1 = 0.5;
-  outs0Behind2 = 0.5;
-  outs1Behind0 = 0.5;
-  outs1Behind1 = 0.5;
-  outs1Behind2 = 0.5;
-  outs2Behind0 = 0.5;
-  outs2Behind1 = 0.5;
-  outs2Behind2 = 0.5;
+  outs0Behind0 = FRACTION;
+  outs0Behind1 = FRACTION;
+  outs0Behind2 = FRACTION;
+  outs1Behind0 = FRACTION;
+  outs1Behind1 = FRACTION;
+  outs1Behind2 = FRACTION;
+  outs2Behind0 = FRACTION;
+  outs2Behind1 = FRACTION;
+  outs2Behind2 = FRACTION;
 }
 
 export function createRing(size: number): Slot[] {

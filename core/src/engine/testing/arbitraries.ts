@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { makesOuts } from '../moves';
 import { PLAYS, type Batter } from '../plays';
-import type { GameRules } from '../problem';
-import { AUTOMATIC_OUT, HITLESS, NEVER_OUT, youthRoster } from './rosters';
+import type { Constraint, GameRules, Problem } from '../problem';
+import { seededRandom, shuffled } from '../random';
+import { AUTOMATIC_OUT, HITLESS, NEVER_OUT, range, youthRoster } from './rosters';
 
 /** Any mix of the table's plays, so that a new row is tested as soon as it is added. */
 const anyMix = fc
@@ -29,3 +30,35 @@ export const anyRules: fc.Arbitrary<GameRules> = fc.record({
   runCap: fc.option(fc.oneof(fc.integer({ min: 1, max: 6 }), fc.integer({ min: 1, max: 20 })), { freq: 2 }),
   openLastInning: fc.boolean(),
 });
+
+function anyConstraint(roster: number, size: number): fc.Arbitrary<Constraint> {
+  const [batter, slot] = [fc.nat(roster - 1), fc.nat(size - 1)];
+  return fc.oneof(
+    fc.tuple(batter, slot, slot).map(([who, a, b]) => range(who, Math.min(a, b), Math.max(a, b))),
+    fc.record({ kind: fc.constant('mustPlay' as const), batter }),
+    fc.record({
+      kind: fc.constant('inARow' as const),
+      batters: fc.subarray([...Array(roster).keys()]),
+      most: fc.integer({ min: 1, max: 4 }),
+    }),
+  );
+}
+
+/** A problem with all but a few slots locked, so that brute force can check it. It may be impossible. */
+export function anySmallProblem(minSize: number, maxSize: number): fc.Arbitrary<Problem> {
+  const shape = fc.tuple(fc.integer({ min: minSize, max: maxSize }), fc.nat(2), fc.nat(6), fc.nat());
+  return fc.noBias(shape).chain(([size, bench, free, seed]) => {
+    const random = seededRandom(seed);
+    const who = shuffled([...Array(size + bench).keys()], random);
+    const slots = shuffled([...Array(size).keys()], random).slice(bench > 0 ? Math.min(free, 5) : free);
+    const locks = slots.map((slot, at) => range(who[at], slot, slot));
+    return fc.record({
+      batters: anyBatters(size + bench, size + bench),
+      rules: anyRules,
+      size: fc.constant(size),
+      constraints: fc
+        .array(anyConstraint(size + bench, size), { maxLength: 3 })
+        .map((more) => [...more, ...locks]),
+    });
+  });
+}

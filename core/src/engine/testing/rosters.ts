@@ -1,5 +1,5 @@
 import type { Batter } from '../plays';
-import type { GameRules, Problem } from '../problem';
+import type { Constraint, GameRules, Problem } from '../problem';
 import { seededRandom } from '../random';
 
 export const NINE_INNINGS: GameRules = { innings: 9, runCap: null, openLastInning: false };
@@ -57,4 +57,14 @@ export function youthRoster(size: number, seed: number): Batter[] {
 /** Everyone bats, with no rules of the coach's, unless `changes` say otherwise. */
 export function problemOf(batters: readonly Batter[], changes: Partial<Problem> = {}): Problem {
   return { batters, rules: NINE_INNINGS, size: batters.length, constraints: [], ...changes };
+}
+
+export function range(batter: number, first: number, last: number): Constraint {
+  return { kind: 'slots', batter, first, last };
+}
+
+/** Even and odd batters take turns. */
+export function alternating(roster: number): Constraint[] {
+  const everyone = [...Array(roster).keys()];
+  return [0, 1].map((side) => ({ kind: 'inARow', batters: everyone.filter((b) => b % 2 === side), most: 1 }));
 }

@@ -1,0 +1,49 @@
+import { createCappedGame, type CappedGame } from '../capped-game';
+import type { Job } from '../job';
+import { keepsGroups, keepsRanges } from '../limits';
+import type { Order } from '../problem';
+import { nextArrangement } from './combinatorics';
+import type { LineupSearch, Tally } from './tally';
+
+/** Plays one order at a time. Under a cap and with no locks, that values all of its rotations too. */
+export function byCycles({ problem, limits, moves, ranking, runsOf }: Job, tally: Tally): LineupSearch {
+  const { rules } = problem;
+  const { size, freeSlots, first, last } = limits;
+  let played: Order;
+  const game: Pick<CappedGame, 'play' | 'runsFrom'> =
+    rules.runCap === null
+      ? { play: (order) => (played = order), runsFrom: () => runsOf(played) }
+      : createCappedGame(moves, size, rules, rules.runCap);
+  const rotations = rules.runCap !== null && freeSlots.length === size ? size : 1;
+  const shuffledSlots = rotations > 1 ? freeSlots.slice(1) : freeSlots;
+  const hasRanges = first.some((slot, batter) => slot > 0 || last[batter] < size - 1);
+
+  /** Returns how many orders it valued. */
+  function rankRotations(order: Order): number {
+    let valued = 0;
+    for (let start = 0; start < rotations; start++) {
+      if (hasRanges && !keepsRanges(limits, order, start)) continue;
+      if (valued++ === 0) game.play(order);
+      if (game.runsFrom(start) <= ranking.floor) continue;
+      const rotated = [...order.slice(start), ...order.slice(0, start)];
+      ranking.offer(rotated, runsOf(rotated));
+    }
+    return valued;
+  }
+
+  return function* (batters) {
+    const order = [...limits.locked];
+    freeSlots.forEach((slot, at) => (order[slot] = batters[at]));
+    for (let more = true; more;) {
+      let covered = 0;
+      let valued = 0;
+      for (let batch = 0; more && batch < 4; batch++) {
+        if (keepsGroups(limits, order)) valued += rankRotations(order);
+        covered += rotations;
+        more = nextArrangement(order, shuffledSlots);
+      }
+      tally(covered, valued);
+      yield;
+    }
+  };
+}

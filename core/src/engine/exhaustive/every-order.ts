@@ -1,0 +1,36 @@
+import type { Job, Steps } from '../job';
+import { unlockedBatters } from '../limits';
+import { firstClimb, rankFirstOrder } from '../local/restarts';
+import { byCycles } from './by-cycles';
+import { byHalves } from './by-halves';
+import { combinations } from './combinatorics';
+import { SHORTEST_HALF } from './halves';
+import type { Tally } from './tally';
+
+/** Up to this many orders without a cap are all valued sooner than a coach could cancel. */
+const INSTANT = 362_880;
+
+/** Values every order that the limits allow. `orders` is how many the locks alone leave. */
+export function* searchEveryOrder(job: Job, orders: number): Steps {
+  const { limits, problem } = job;
+  const pairsHalves = problem.rules.runCap === null && limits.size >= 2 * SHORTEST_HALF;
+  // The orders of this head start come up again below, so they are left out of the count.
+  const headStart = { ...job };
+  job.evaluated = 1;
+  if (pairsHalves && orders <= INSTANT) rankFirstOrder(headStart);
+  else yield* firstClimb(headStart);
+  yield;
+
+  let [covered, valued] = [0, 0];
+  const tally: Tally = (newlyCovered, newlyValued) => {
+    covered += newlyCovered;
+    valued += newlyValued;
+    job.progress = covered / orders;
+    job.evaluated = Math.max(1, valued);
+  };
+  const searchLineup = pairsHalves ? byHalves(job, tally) : byCycles(job, tally);
+  const { needed, optional } = unlockedBatters(limits);
+  for (const picked of combinations(optional, limits.freeSlots.length - needed.length)) {
+    yield* searchLineup([...needed, ...picked].sort((a, b) => a - b));
+  }
+}

@@ -1,0 +1,30 @@
+import { searchEveryOrder } from './exhaustive/every-order';
+import { createJob, type Steps } from './job';
+import { searchLocally } from './local/restarts';
+import { planSearch } from './plan';
+import type { Problem, Search, SearchState } from './problem';
+
+/** Throws for a problem that `planSearch` refuses. */
+export function createSearch(problem: Problem): Search {
+  const plan = planSearch(problem);
+  if (!plan.ok) throw new Error(`This lineup cannot be searched: ${plan.refusal.code}.`);
+  const { orders } = plan;
+  const job = createJob(problem);
+  let phase: SearchState['phase'] = 'searching';
+  const mode: SearchState['mode'] = plan.mode;
+
+  function* stages(): Steps {
+    yield* mode === 'exhaustive' ? searchEveryOrder(job, orders) : searchLocally(job);
+    job.progress = 1;
+    phase = 'done';
+  }
+
+  const steps = stages();
+  return {
+    advance(shouldPause) {
+      while (!steps.next().done && !shouldPause());
+      const { progress, evaluated, ruledOut, ranking } = job;
+      return { phase, mode, progress, evaluated, ruledOut, best: ranking.best };
+    },
+  };
+}
