@@ -5,7 +5,7 @@ import { importRules } from './scripts/import-rules.mjs';
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '**/.expo', '.data', 'app/ios', 'app/android', '**/test-results']),
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/ios', 'app/android', '**/test-results']),
   expo,
   {
     rules: {

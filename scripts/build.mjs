@@ -1,17 +1,10 @@
-import { cpSync, existsSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run, TO_STDERR, whenChanged } from './steps.mjs';
 
 /** Bundles the `lineup` command. The server is a chunk of its own, which only `serve` loads. */
 export function buildCommand() {
-  const inputs = [
-    'package-lock.json',
-    'scripts/build.mjs',
-    'core/src',
-    'cli/src',
-    'server/src',
-    'server/migrations',
-  ];
+  const inputs = ['package-lock.json', 'scripts/build.mjs', 'core/src', 'cli/src', 'server/src'];
   return whenChanged({ name: 'command', inputs, stamp: 'dist/command/.built' }, async () => {
     const { build } = await import('esbuild');
     const outdir = join(ROOT, 'dist/command');
@@ -24,15 +17,11 @@ export function buildCommand() {
       format: 'esm',
       platform: 'node',
       target: 'node20',
-      // PGlite reads its WebAssembly from its own folder, so it stays a dependency of the package.
-      external: ['@electric-sql/pglite', 'pg-native'],
       banner: {
         js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
       },
       logLevel: 'error',
     });
-    const migrations = join(ROOT, 'server/migrations');
-    if (existsSync(migrations)) cpSync(migrations, join(ROOT, 'dist/migrations'), { recursive: true });
   });
 }
 

@@ -39,7 +39,7 @@ const TASKS = {
   install: () => {},
   build,
   lineup,
-  start: (args) => lineup(['serve', '--data', join(ROOT, '.data'), ...args]),
+  start: (args) => lineup(['serve', ...args]),
   unit,
   e2e,
   async test() {

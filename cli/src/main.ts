@@ -1,4 +1,49 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { INNINGS, LEAGUE_IDS, LINEUP_SIZE, RUN_CAP } from '@lineup/core/league/rules';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { fileURLToPath } from 'node:url';
+import { evaluateFile, optimizeFile } from './verbs';
 
-await new Command('lineup').description('The batting order that scores the most runs.').parseAsync();
+const within =
+  ({ min, max }: { min: number; max: number }) =>
+  (text: string): number => {
+    if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
+    throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
+  };
+
+const program = new Command('lineup')
+  .description('The batting order that scores the most runs.')
+  .showSuggestionAfterError(false);
+
+function rosterVerb(name: string, description: string): Command {
+  return program
+    .command(name)
+    .description(description)
+    .argument('<file>', 'a CSV file with the header name,number,pa,ab,h,2b,3b,hr,bb,hbp,so')
+    .addOption(new Option('--league <id>', 'rules and run model').choices(LEAGUE_IDS).default('standard'))
+    .option('--innings <n>', "innings per game (default: the league's)", within(INNINGS))
+    .option('--run-cap <n>', "an inning ends at this many runs (default: the league's)", within(RUN_CAP))
+    .option('--json', 'print JSON');
+}
+
+rosterVerb('evaluate', 'project runs per game, batting in file order').action(evaluateFile);
+rosterVerb('optimize', 'find the best order and five alternatives')
+  .option(
+    '--lock <slot=name>',
+    'hold a player, by name or #jersey, in a slot; may repeat',
+    (lock, locks: string[] = []) => [...locks, lock],
+  )
+  .option('--size <n>', 'pick the best n players (default: everyone bats)', within(LINEUP_SIZE))
+  .action(optimizeFile);
+
+program
+  .command('serve')
+  .description('serve the web app on this computer')
+  .option('--port <n>', 'port to listen on; 0 takes a free one', within({ min: 0, max: 65_535 }), 4200)
+  .action(async ({ port }: { port: number }) => {
+    const { serveWebApp } = await import('@lineup/server/web-server');
+    const address = await serveWebApp(fileURLToPath(new URL('../web', import.meta.url)), port);
+    console.log(`Lineup Optimizer is at ${address}`);
+  });
+
+await program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));

@@ -20,3 +20,17 @@ export function formatCount(count: number): string {
 export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
+
+/** A day in the device's time zone: Apr 12, 2027. */
+export function formatDate(time: number): string {
+  return new Date(time).toLocaleDateString('en-US', { month: 'short', day: 'numeric', year: 'numeric' });
+}
+
+export const SPORT_NAMES = { baseball: 'Baseball', softball: 'Softball' } as const;
+
+export const MODE_NAMES = {
+  exhaustive: 'Exhaustive',
+  search: 'Search',
+  proven: 'Proven best',
+  partial: 'Partial',
+} as const;
