@@ -3,7 +3,6 @@ import { startServer } from './server';
 
 export { expect };
 
-/** Each worker has its own server, so tests keep apart by using their own accounts. */
 export const test = base.extend({
   server: [
     async ({}, use) => {

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldArt } from './field-art';
 import { Text } from './text';
-import { useColors } from './theme';
 
 /** Says why there is nothing here. Its children are the buttons that lead on. */
 export function EmptyState({
@@ -24,16 +23,6 @@ export function EmptyState({
         {message}
       </Text>
       {children && <View className="gap-2 self-stretch pt-3">{children}</View>}
-    </View>
-  );
-}
-
-export function Loading({ label }: { label: string }): ReactElement {
-  const { primary } = useColors();
-  return (
-    <View role="status" className="items-center gap-3 py-8">
-      <ActivityIndicator aria-hidden size="large" color={primary} />
-      <Text tone="muted">{label}</Text>
     </View>
   );
 }

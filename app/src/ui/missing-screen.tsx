@@ -5,13 +5,9 @@ import { EmptyState } from './empty-state';
 import { Screen } from './screen';
 
 export function MissingScreen({ what = 'page' }: { what?: string }): ReactElement {
-  const message =
-    what === 'page'
-      ? 'The link may be mistyped or out of date.'
-      : 'It may have been deleted, or belong to an account that is not signed in on this device.';
   return (
     <Screen title="Not found" parent="/">
-      <EmptyState title={`This ${what} isn't here`} message={message}>
+      <EmptyState title={`This ${what} isn't here`} message="The link may be mistyped or out of date.">
         <Button kind="primary" label="Go to my teams" onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from './button';
+import { IconButton } from './button';
 import { useRoom } from './room';
 import { Text } from './text';
 import { Palette } from './theme';
@@ -52,32 +52,5 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         </KeyboardAvoidingView>
       </Palette>
     </Modal>
-  );
-}
-
-interface ConfirmProps {
-  title: string;
-  message: string;
-  /** Names the thing that cannot be undone: "Delete team". */
-  action: string;
-  cancel?: string;
-  onConfirm: () => void;
-  onClose: () => void;
-}
-
-export function Confirm({
-  title,
-  message,
-  action,
-  cancel = 'Cancel',
-  onConfirm,
-  onClose,
-}: ConfirmProps): ReactElement {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text className="pb-2">{message}</Text>
-      <Button kind="danger" label={action} onPress={onConfirm} />
-      <Button label={cancel} onPress={onClose} />
-    </Sheet>
   );
 }

@@ -3,9 +3,6 @@ import { createContext, use, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { PALETTES, type Colors, type PaletteName } from './tokens';
 
-export const THEMES = ['system', 'light', 'dark'] as const;
-export type Theme = (typeof THEMES)[number];
-
 const PaletteContext = createContext<PaletteName>('light');
 
 const cssVariables = (colors: Colors) =>
