@@ -4,6 +4,7 @@ import { planGame } from '@lineup/core/game/setup';
 import { DEMO_PLAYERS, DEMO_TEAM } from '@lineup/core/team/demo';
 import { button, expect, heading, shown, test } from './support/test';
 
+const WORKER = /\/search-\w+\.js$/;
 const rows = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 
 async function openOptimize(page, sitting) {
@@ -45,7 +46,7 @@ test('acceptance 8: Cancel gives a Partial result with its count', async ({ page
   // The worker's timers stop after its first slice, which holds the search part-way.
   const hold =
     'const timer = setTimeout; self.setTimeout = (run) => { self.setTimeout = () => 0; return timer(run); };';
-  await context.route(/search\.worker/, async (route) =>
+  await context.route(WORKER, async (route) =>
     route.fulfill({ contentType: 'text/javascript', body: hold + (await (await route.fetch()).text()) }),
   );
   await openOptimize(page, 2);
@@ -61,9 +62,7 @@ test('acceptance 8: Cancel gives a Partial result with its count', async ({ page
 });
 
 test('Cancel answers before the worker has even started', async ({ page, context }) => {
-  await context.route(/search\.worker/, (route) =>
-    route.fulfill({ contentType: 'text/javascript', body: '' }),
-  );
+  await context.route(WORKER, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
   await openOptimize(page, 3);
   await button(page, 'Optimize').click();
   await button(page, 'Cancel').click();

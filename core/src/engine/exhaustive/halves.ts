@@ -7,20 +7,20 @@ import { Runners, stepBack, stepForward } from './runners';
 /** Four batters settle any runner but the one who reached just before them with no outs. */
 export const SHORTEST_HALF = 4;
 
-/** Some batters in a row, and a runner's chance of being stranded if they are next up. */
-class Sequence {
-  /** The sequences with one more batter in front, by that batter. */
-  readonly longer: (Sequence | undefined)[] = [];
-
-  constructor(
-    readonly ifNextReaches: Runners,
-    readonly ifNextIsOut: Runners,
-  ) {}
-}
-
 const NO_RUNNERS = new Runners().clear();
 const LOADED_WITH_TWO_OUTS = new Runners().clear();
 LOADED_WITH_TWO_OUTS.loaded2 = 1;
+
+/** A runner's chance of being stranded by four batters in a row, which can hang on the fifth. */
+class FirstFour {
+  readonly ifFifthReaches = new Runners();
+  /** The three chances that differ if the fifth batter is out. */
+  first0 = FRACTION;
+  second0 = FRACTION;
+  third0 = FRACTION;
+}
+
+const NO_BATTERS = new FirstFour();
 
 /** The batters of one part of an order, on one side of the cut. */
 export class Half {
@@ -31,22 +31,17 @@ export class Half {
   readonly handsOn = new Runners();
   /** The chance that it strands a runner whom it is handed. */
   strands = NO_RUNNERS;
-  private strandsIfFifthIsOut = NO_RUNNERS;
+  firstFour = NO_BATTERS;
   /** These replace the three chances in `strands` that depend on the fifth batter. */
   first0 = FRACTION;
   second0 = FRACTION;
   third0 = FRACTION;
 
-  setFirstFour(sequence: Sequence): void {
-    this.strands = sequence.ifNextReaches;
-    this.strandsIfFifthIsOut = sequence.ifNextIsOut;
-  }
-
   setFifth({ out, reach }: Moves): void {
-    const { strands, strandsIfFifthIsOut } = this;
-    this.first0 = reach * strands.first0 + out * strandsIfFifthIsOut.first0;
-    this.second0 = reach * strands.second0 + out * strandsIfFifthIsOut.second0;
-    this.third0 = reach * strands.third0 + out * strandsIfFifthIsOut.third0;
+    const { strands, firstFour } = this;
+    this.first0 = reach * strands.first0 + out * firstFour.first0;
+    this.second0 = reach * strands.second0 + out * firstFour.second0;
+    this.third0 = reach * strands.third0 + out * firstFour.third0;
   }
 }
 
@@ -57,11 +52,31 @@ export interface Batch {
   readonly sample: readonly number[];
 }
 
+/** A runner's chance of being stranded by the last few of four batters. */
+interface Tail {
+  readonly ifNextReaches: Runners;
+  readonly ifNextIsOut: Runners;
+}
+
+/** Batters in a row make a key of six bits each, the first batter lowest. A batter's digit is his index + 1. */
+const KEY_BITS = 6;
+const KEY_DIGIT = (1 << KEY_BITS) - 1;
+
+function keyOfFour(batters: readonly number[]): number {
+  let key = 0;
+  for (let at = SHORTEST_HALF - 1; at >= 0; at--) key = (key << KEY_BITS) | (batters[at] + 1);
+  return key;
+}
+
 /** What the halves of one set of players share. Sets are bit masks, by position in `players`. */
 export class HalfTables {
   readonly bit: number[] = [];
   private readonly weightsBySet = new Map<number, SlotWeights>();
-  private readonly nobody = new Sequence(NO_RUNNERS, LOADED_WITH_TWO_OUTS);
+  private readonly fours = new Map<number, FirstFour>();
+  private readonly tails = new Map<number, Tail>([
+    [0, { ifNextReaches: NO_RUNNERS, ifNextIsOut: LOADED_WITH_TWO_OUTS }],
+  ]);
+  private readonly scratch = new Runners();
 
   constructor(
     readonly moves: readonly Moves[],
@@ -83,16 +98,36 @@ export class HalfTables {
     return weights;
   }
 
-  firstFour(batters: readonly number[]): Sequence {
-    let sequence = this.nobody;
-    for (let at = SHORTEST_HALF - 1; at >= 0; at--) {
-      const batter = batters[at];
-      sequence = sequence.longer[batter] ??= new Sequence(
-        stepBack(sequence.ifNextReaches, this.moves[batter], new Runners()),
-        stepBack(sequence.ifNextIsOut, this.moves[batter], new Runners()),
-      );
+  firstFour(key: number): FirstFour {
+    return this.fours.get(key) ?? this.addFour(key);
+  }
+
+  private addFour(key: number): FirstFour {
+    const four = new FirstFour();
+    const tail = this.tail(key >> KEY_BITS);
+    const batter = this.moves[(key & KEY_DIGIT) - 1];
+    stepBack(tail.ifNextReaches, batter, four.ifFifthReaches);
+    ({
+      first0: four.first0,
+      second0: four.second0,
+      third0: four.third0,
+    } = stepBack(tail.ifNextIsOut, batter, this.scratch));
+    this.fours.set(key, four);
+    return four;
+  }
+
+  private tail(key: number): Tail {
+    let tail = this.tails.get(key);
+    if (!tail) {
+      const { ifNextReaches, ifNextIsOut } = this.tail(key >> KEY_BITS);
+      const batter = this.moves[(key & KEY_DIGIT) - 1];
+      tail = {
+        ifNextReaches: stepBack(ifNextReaches, batter, new Runners()),
+        ifNextIsOut: stepBack(ifNextIsOut, batter, new Runners()),
+      };
+      this.tails.set(key, tail);
     }
-    return sequence;
+    return tail;
   }
 }
 
@@ -102,6 +137,7 @@ export class Side {
   readonly freeSlots: readonly number[];
   private readonly pool: Half[] = [];
   private readonly trail: Runners[];
+  private readonly batters: number[];
 
   constructor(
     private readonly limits: Limits,
@@ -111,21 +147,23 @@ export class Side {
     this.length = end - start;
     this.freeSlots = limits.freeSlots.filter((slot) => slot >= start && slot < end);
     this.trail = Array.from({ length: this.length }, () => new Runners());
+    this.batters = this.trail.map(() => 0);
   }
 
   /** Every way to put `free` in this side's free slots within their ranges, behind the set `ahead`. */
   arrange(tables: HalfTables, free: readonly number[], ahead: number): Batch[] {
-    const { start, length, pool, trail } = this;
+    const { start, length, pool, trail, batters } = this;
     const { size, first, last, locked, kind, kinds } = this.limits;
     const { moves, bit } = tables;
     // A short partner's fifth batter is this side's first.
     const batchByLeadoff = size - length === SHORTEST_HALF;
     const batches = new Map<number, Batch>();
-    const batters = trail.map(() => 0);
     let made = 0;
+    let firstFour = NO_BATTERS;
 
     function finish(half: Half, pattern: number): void {
-      half.setFirstFour(tables.firstFour(batters));
+      half.firstFour = firstFour;
+      half.strands = firstFour.ifFifthReaches;
       if (length > SHORTEST_HALF) half.setFifth(moves[batters[SHORTEST_HALF]]);
       const key = batchByLeadoff ? pattern * moves.length + batters[0] : pattern;
       const batch = batches.get(key);
@@ -149,6 +187,7 @@ export class Side {
         const batter = lock < 0 ? free[choice] : lock;
         if (set & bit[batter] || slot < first[batter] || slot > last[batter]) continue;
         batters[at] = batter;
+        if (at === SHORTEST_HALF - 1) firstFour = tables.firstFour(keyOfFour(batters));
         const nextCode = lock < 0 ? code * moves.length + batter : code;
         const nextPattern = lock < 0 ? pattern * kinds + kind[batter] : pattern;
         if (at < length - 1) {
