@@ -57,7 +57,6 @@ async function writeServiceWorker(web) {
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api\/|\.well-known\/|privacy|terms)/],
     swDest: join(web, 'sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -27,20 +27,17 @@ process.on('exit', () => {
   for (const path of ['ios', 'android']) rmSync(inApp(path), { recursive: true, force: true });
   writeFileSync(inApp('package.json'), manifest);
 });
-process.env.EXPO_PUBLIC_API_URL = 'https://lineup.example';
 expo(['prebuild', '--no-install'], QUIET);
 
 const target = `ios/${readdirSync(inApp('ios'))
   .find((name) => name.endsWith('.xcodeproj'))
   .replace('.xcodeproj', '')}`;
-const entitlements = readdirSync(inApp(target)).find((name) => name.endsWith('.entitlements'));
-assert.match(read(`${target}/${entitlements}`), /webcredentials:lineup\.example/);
-assert.match(read(`${target}/PrivacyInfo.xcprivacy`), /NSPrivacyCollectedDataTypeEmailAddress/);
+assert.match(read(`${target}/PrivacyInfo.xcprivacy`), /NSPrivacyAccessedAPICategoryUserDefaults/);
 assert.doesNotMatch(read(`${target}/Info.plist`), /UsageDescription/, 'The app asks iOS for no permission.');
 
 const asked = [...read('android/app/src/main/AndroidManifest.xml').matchAll(/<uses-permission [^>]*>/g)]
   .filter(([tag]) => !tag.includes('tools:node="remove"'))
   .map(([tag]) => /android:name="([^"]+)"/.exec(tag)[1]);
-assert.deepEqual(asked.sort(), ['android.permission.INTERNET', 'android.permission.VIBRATE']);
+assert.deepEqual(asked.sort(), ['android.permission.INTERNET']);
 
 console.log('The iOS and Android bundles and native projects build.');

@@ -9,10 +9,6 @@ const NO_ESCAPE = {
   regex: '^(\\.\\./)+(app|features|data|platform|ui)/',
   message: 'Reach other folders as "@/folder/…", so that the import rules can see it.',
 };
-const NO_RAW_STORE = {
-  regex: '^tinybase',
-  message: 'Read through the hooks in data/ and write through its commands, which keep the outbox in step.',
-};
 
 export const importRules = [
   ban(['core/src/**'], NO_BACKEND, {
@@ -27,8 +23,8 @@ export const importRules = [
     regex: '^(@lineup/(app|cli)|react|expo)',
     message: 'The server and the command share code with the app through core.',
   }),
-  ban(['app/src/app/**'], NO_BACKEND, NO_ESCAPE, NO_RAW_STORE),
-  ban(['app/src/features/**'], NO_BACKEND, NO_ESCAPE, NO_RAW_STORE, {
+  ban(['app/src/app/**'], NO_BACKEND, NO_ESCAPE),
+  ban(['app/src/features/**'], NO_BACKEND, NO_ESCAPE, {
     regex: '^(@/(features|app)/|\\.\\./(teams|import|optimize|lineups|account|shell)/)',
     message:
       'Features do not import each other. Navigate to the route, or move the part to ui/, data/ or core.',

@@ -2,6 +2,7 @@ import type { Limits } from '../limits';
 import type { Moves } from '../moves';
 import { FRACTION } from '../ring';
 import { leadoffWeights, weightsAfter, type SlotWeights } from '../slot-weights';
+import { factorial } from './combinatorics';
 import { Runners, stepBack, stepForward } from './runners';
 
 /** Four batters settle any runner but the one who reached just before them with no outs. */
@@ -11,16 +12,21 @@ const NO_RUNNERS = new Runners().clear();
 const LOADED_WITH_TWO_OUTS = new Runners().clear();
 LOADED_WITH_TWO_OUTS.loaded2 = 1;
 
-/** A runner's chance of being stranded by four batters in a row, which can hang on the fifth. */
-class FirstFour {
-  readonly ifFifthReaches = new Runners();
-  /** The three chances that differ if the fifth batter is out. */
-  first0 = FRACTION;
-  second0 = FRACTION;
-  third0 = FRACTION;
-}
+/**
+ * A runner's chance of being stranded by four batters in a row: 18 if the fifth batter reaches, then the
+ * three that differ if he is out. Thousands are kept, and V8 boxes each number in a field but none in an array.
+ */
+type FirstFour = readonly number[];
 
-const NO_BATTERS = new FirstFour();
+function pack(reaches: Runners, isOut: Runners): FirstFour {
+  // prettier-ignore
+  return [
+    reaches.first0, reaches.second0, reaches.third0, reaches.secondPlus0, reaches.thirdPlus0, reaches.loaded0,
+    reaches.first1, reaches.second1, reaches.third1, reaches.secondPlus1, reaches.thirdPlus1, reaches.loaded1,
+    reaches.first2, reaches.second2, reaches.third2, reaches.secondPlus2, reaches.thirdPlus2, reaches.loaded2,
+    isOut.first0, isOut.second0, isOut.third0,
+  ];
+}
 
 /** The batters of one part of an order, on one side of the cut. */
 export class Half {
@@ -30,18 +36,37 @@ export class Half {
   runs = FRACTION;
   readonly handsOn = new Runners();
   /** The chance that it strands a runner whom it is handed. */
-  strands = NO_RUNNERS;
-  firstFour = NO_BATTERS;
-  /** These replace the three chances in `strands` that depend on the fifth batter. */
-  first0 = FRACTION;
-  second0 = FRACTION;
-  third0 = FRACTION;
+  readonly strands = new Runners();
+  /** The key of its first four batters, and its fifth batter if it has one. */
+  four = 0;
+  fifth = 0;
+  private firstFour: FirstFour = [];
+
+  setFirstFour(four: FirstFour): void {
+    const { strands } = this;
+    this.firstFour = four;
+    strands.secondPlus0 = four[3];
+    strands.thirdPlus0 = four[4];
+    strands.loaded0 = four[5];
+    strands.first1 = four[6];
+    strands.second1 = four[7];
+    strands.third1 = four[8];
+    strands.secondPlus1 = four[9];
+    strands.thirdPlus1 = four[10];
+    strands.loaded1 = four[11];
+    strands.first2 = four[12];
+    strands.second2 = four[13];
+    strands.third2 = four[14];
+    strands.secondPlus2 = four[15];
+    strands.thirdPlus2 = four[16];
+    strands.loaded2 = four[17];
+  }
 
   setFifth({ out, reach }: Moves): void {
     const { strands, firstFour } = this;
-    this.first0 = reach * strands.first0 + out * firstFour.first0;
-    this.second0 = reach * strands.second0 + out * firstFour.second0;
-    this.third0 = reach * strands.third0 + out * firstFour.third0;
+    strands.first0 = reach * firstFour[0] + out * firstFour[18];
+    strands.second0 = reach * firstFour[1] + out * firstFour[19];
+    strands.third0 = reach * firstFour[2] + out * firstFour[20];
   }
 }
 
@@ -58,8 +83,8 @@ interface Tail {
   readonly ifNextIsOut: Runners;
 }
 
-/** Batters in a row make a key of six bits each, the first batter lowest. A batter's digit is his index + 1. */
-const KEY_BITS = 6;
+/** Batters in a row make a key of seven bits each, the first batter lowest. A batter's digit is his index + 1. */
+const KEY_BITS = 7;
 const KEY_DIGIT = (1 << KEY_BITS) - 1;
 
 function keyOfFour(batters: readonly number[]): number {
@@ -76,7 +101,8 @@ export class HalfTables {
   private readonly tails = new Map<number, Tail>([
     [0, { ifNextReaches: NO_RUNNERS, ifNextIsOut: LOADED_WITH_TWO_OUTS }],
   ]);
-  private readonly scratch = new Runners();
+  private readonly reaches = new Runners();
+  private readonly isOut = new Runners();
 
   constructor(
     readonly moves: readonly Moves[],
@@ -103,15 +129,12 @@ export class HalfTables {
   }
 
   private addFour(key: number): FirstFour {
-    const four = new FirstFour();
     const tail = this.tail(key >> KEY_BITS);
     const batter = this.moves[(key & KEY_DIGIT) - 1];
-    stepBack(tail.ifNextReaches, batter, four.ifFifthReaches);
-    ({
-      first0: four.first0,
-      second0: four.second0,
-      third0: four.third0,
-    } = stepBack(tail.ifNextIsOut, batter, this.scratch));
+    const four = pack(
+      stepBack(tail.ifNextReaches, batter, this.reaches),
+      stepBack(tail.ifNextIsOut, batter, this.isOut),
+    );
     this.fours.set(key, four);
     return four;
   }
@@ -135,7 +158,7 @@ export class HalfTables {
 export class Side {
   readonly length: number;
   readonly freeSlots: readonly number[];
-  private readonly pool: Half[] = [];
+  private readonly pool: Half[];
   private readonly trail: Runners[];
   private readonly batters: number[];
 
@@ -146,6 +169,7 @@ export class Side {
   ) {
     this.length = end - start;
     this.freeSlots = limits.freeSlots.filter((slot) => slot >= start && slot < end);
+    this.pool = Array.from({ length: factorial(this.freeSlots.length) }, () => new Half());
     this.trail = Array.from({ length: this.length }, () => new Runners());
     this.batters = this.trail.map(() => 0);
   }
@@ -159,12 +183,11 @@ export class Side {
     const batchByLeadoff = size - length === SHORTEST_HALF;
     const batches = new Map<number, Batch>();
     let made = 0;
-    let firstFour = NO_BATTERS;
+    let four = 0;
 
     function finish(half: Half, pattern: number): void {
-      half.firstFour = firstFour;
-      half.strands = firstFour.ifFifthReaches;
-      if (length > SHORTEST_HALF) half.setFifth(moves[batters[SHORTEST_HALF]]);
+      half.four = four;
+      if (length > SHORTEST_HALF) half.fifth = batters[SHORTEST_HALF];
       const key = batchByLeadoff ? pattern * moves.length + batters[0] : pattern;
       const batch = batches.get(key);
       if (batch) batch.halves.push(half);
@@ -187,14 +210,14 @@ export class Side {
         const batter = lock < 0 ? free[choice] : lock;
         if (set & bit[batter] || slot < first[batter] || slot > last[batter]) continue;
         batters[at] = batter;
-        if (at === SHORTEST_HALF - 1) firstFour = tables.firstFour(keyOfFour(batters));
+        if (at === SHORTEST_HALF - 1) four = keyOfFour(batters);
         const nextCode = lock < 0 ? code * moves.length + batter : code;
         const nextPattern = lock < 0 ? pattern * kinds + kind[batter] : pattern;
         if (at < length - 1) {
           const added = stepForward(found, moves[batter], weights, trail[at]);
           place(at + 1, set | bit[batter], trail[at], runs + added, nextCode, nextPattern);
         } else {
-          const half = (pool[made++] ??= new Half());
+          const half = pool[made++];
           half.runs = runs + stepForward(found, moves[batter], weights, half.handsOn);
           half.code = nextCode;
           finish(half, nextPattern);
@@ -203,7 +226,18 @@ export class Side {
     }
 
     place(0, ahead, NO_RUNNERS, 0, 0, 0);
+    this.settle(tables, made);
     return Array.from(batches.values());
+  }
+
+  /** Apart from `place`, which V8 then compiles in time for a search that lasts a few hundredths of a second. */
+  private settle(tables: HalfTables, made: number): void {
+    const { pool, length } = this;
+    for (let at = 0; at < made; at++) {
+      const half = pool[at];
+      half.setFirstFour(tables.firstFour(half.four));
+      if (length > SHORTEST_HALF) half.setFifth(tables.moves[half.fifth]);
+    }
   }
 
   /** Writes a half's batters into this side's free slots. */

@@ -31,7 +31,7 @@ export function nextAbove(one: Half, others: readonly Half[], from: number, floo
     thirdPlus2: hTP2,
     loaded2: hL2,
   } = one.handsOn;
-  const { first0: sF0, second0: sS0, third0: sT0 } = one;
+  const { first0: sF0, second0: sS0, third0: sT0 } = one.strands;
   const { secondPlus0: sSP0, thirdPlus0: sTP0, loaded0: sL0 } = one.strands;
   const {
     first1: sF1,
@@ -55,9 +55,9 @@ export function nextAbove(one: Half, others: readonly Half[], from: number, floo
     const other = others[at];
     const { handsOn, strands } = other;
     const strandedByOther =
-      hF0 * other.first0 +
-      hS0 * other.second0 +
-      hT0 * other.third0 +
+      hF0 * strands.first0 +
+      hS0 * strands.second0 +
+      hT0 * strands.third0 +
       (hSP0 * strands.secondPlus0 + hTP0 * strands.thirdPlus0 + hL0 * strands.loaded0) +
       (hF1 * strands.first1 + hS1 * strands.second1 + hT1 * strands.third1) +
       (hSP1 * strands.secondPlus1 + hTP1 * strands.thirdPlus1 + hL1 * strands.loaded1) +
