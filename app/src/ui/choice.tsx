@@ -32,7 +32,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             role="radio"
             checked={checked}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-12 max-w-full grow justify-center px-3 py-1 active:opacity-70 ${checked ? 'bg-primary' : 'bg-ground'}`}
+            className={`min-h-12 min-w-16 max-w-full grow justify-center px-3 py-1 active:opacity-70 ${checked ? 'bg-primary' : 'bg-ground'}`}
           >
             <Text variant="label" tone={checked ? 'on-primary' : 'ink'} className="text-center">
               {option.label}

@@ -81,14 +81,11 @@ export function ResultsScreen({ team, players }: TeamProps): ReactElement {
                 title={player.name}
                 detail={playerLine(player)}
                 leading={<Plate label={String(at + 1)} />}
-                trailing={
-                  setup.locks.some(({ playerId }) => playerId === player.id) && (
-                    <View>
-                      <Tag label="Locked" icon={Lock} />
-                    </View>
-                  )
-                }
-              />
+              >
+                {setup.locks.some(({ playerId }) => playerId === player.id) && (
+                  <Tag label="Locked" icon={Lock} />
+                )}
+              </Row>
             </View>
           ))}
         </View>

@@ -45,7 +45,7 @@ function useColumns() {
   const { tight, wide, textScale } = useRoom();
   return {
     name: tight ? { width: '100%' as const } : { flex: 1 },
-    figure: tight ? { flex: 1 } : { width: (wide ? 96 : 52) * textScale },
+    figure: tight ? { width: '25%' as const } : { width: (wide ? 96 : 52) * textScale },
   };
 }
 
