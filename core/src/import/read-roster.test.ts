@@ -20,6 +20,7 @@ test.each([
     ['Spring, 12U', '', HEADER.toUpperCase(), ',,,', ...ROWS, ''].join('\n'),
   ],
   ['a totals row under any label', `${CLEAN}\nHerons,,60,52,17,3,1,1,7,1,12`],
+  ['a placeholder for a jersey', CLEAN.replace('Cy,,', 'Cy,n/a,')],
   ['counts saved as decimals', CLEAN.replace('20,18', '20.0,18.0')],
 ])('%s change nothing', (_, text) => {
   expect(readRoster(text)).toEqual(readRoster(CLEAN));
@@ -43,6 +44,10 @@ test.each([
   [[HEADER, ...Array(61).fill(ROWS[0])].join('\n'), 'The file has more than 60 players'],
 ])('refusal %#', (text, message) => {
   expect(readRoster(text)).toEqual({ ok: false, message });
+});
+
+test('a name reads the same however its spaces and accents were typed', () => {
+  expect(readRoster(CLEAN.replace('Ana', '"Zoe\u0308\u00a0\nRuiz"')).players[0].name).toBe('Zoë Ruiz');
 });
 
 test('any text gives players or a reason', () => {

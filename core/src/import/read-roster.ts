@@ -41,6 +41,8 @@ function findTable(text: string): Table {
   return best;
 }
 
+const tidy = (cell: string): string => cell.normalize().replace(/\s+/g, ' ').trim();
+
 function readCount(cell: string): number {
   if (/^(|-|–|—|NA)$/i.test(cell)) return 0;
   return /^\d+([.,]0{1,2})?$/.test(cell) ? parseInt(cell, 10) : NaN;
@@ -49,7 +51,8 @@ function readCount(cell: string): number {
 /** A player, or the reason that the row is not one. */
 function readPlayer(cells: Cells): PlayerFields | string {
   if (!cells.pa) return 'PA is missing';
-  const number = cells.number?.replace(/^#|[.,]0+$/g, '') || null;
+  // A dash, "n/a" or "TBD" is a player with no jersey.
+  const number = cells.number && /\d/.test(cells.number) ? cells.number.replace(/^#|[.,]0+$/g, '') : null;
   const { data, error } = playerSchema.safeParse({
     name: cells.name || (number ? `#${number}` : ''),
     number,
@@ -88,7 +91,7 @@ export function readRoster(text: string): RosterFile {
     const row = rows[at];
     if (row.every((cell) => cell.trim() === '')) continue;
     const cells: Cells = Object.fromEntries(
-      columns.flatMap((field, column) => (field ? [[field, row[column]?.trim() ?? '']] : [])),
+      columns.flatMap((field, column) => (field ? [[field, tidy(row[column] ?? '')]] : [])),
     );
     if (cells.pa?.toUpperCase() === LABELS.pa) continue;
     const overflows = row.slice(columns.length).some((cell) => cell.trim() !== '');
