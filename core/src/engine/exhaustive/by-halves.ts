@@ -69,10 +69,12 @@ export function byHalves({ problem, limits, moves, ranking, runsOf }: Job, tally
 
   return function* (batters) {
     const tables = new HalfTables(moves, [...batters, ...locked], problem.rules.innings);
-    for (const onTop of combinations(batters, top.freeSlots.length)) {
+    // The likeliest tops come first, so the floor rises at once and few later orders need ranking.
+    const byReach = [...batters].sort((a, b) => moves[a].out - moves[b].out || a - b);
+    for (const onTop of combinations(byReach, top.freeSlots.length)) {
       const tops = top.arrange(tables, onTop, 0);
       yield;
-      const below = batters.filter((batter) => !onTop.includes(batter));
+      const below = byReach.filter((batter) => !onTop.includes(batter));
       const ahead = onTop.concat(lockedOnTop).reduce((set, batter) => set | tables.bit[batter], 0);
       const bottoms = bottom.arrange(tables, below, ahead);
       yield;
